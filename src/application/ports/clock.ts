@@ -1,0 +1,5 @@
+import type { ClockReading } from '../../domain/time';
+
+export interface Clock {
+	getTime(): ClockReading;
+}
