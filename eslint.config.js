@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** Each layer of `src/`, with the other layers that it may import. */
 const ALLOWED_LAYER_IMPORTS = {

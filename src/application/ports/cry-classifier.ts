@@ -8,3 +8,10 @@ export interface CryClassifier {
 	 */
 	classifyFrame(samples: Float32Array): Promise<number>;
 }
+
+/** TFLite runtimes accept input of the wrong size without an error, so each adapter checks it. */
+export function assertFrameLength(samples: Float32Array): void {
+	if (samples.length !== FRAME_SAMPLE_COUNT) {
+		throw new RangeError(`Expected ${FRAME_SAMPLE_COUNT} samples, received ${samples.length}.`);
+	}
+}
