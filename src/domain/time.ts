@@ -1,5 +1,6 @@
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** An instant with the UTC offset then in force, so that travel never alters the diary. */
 export interface Timestamp {
