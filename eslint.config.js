@@ -41,7 +41,7 @@ const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 const TIMER_GLOBALS = ['setTimeout', 'setInterval', 'setImmediate', 'requestAnimationFrame'];
 
 module.exports = defineConfig([
-	globalIgnores(['dist', 'build', '.cache', 'ios', 'android', '**/.expo', 'dev/public']),
+	globalIgnores(['dist', 'build', '.cache', 'ios', 'android', '**/.expo', 'dev/public/litert']),
 	expoConfig,
 	{
 		rules: {

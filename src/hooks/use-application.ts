@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { Application } from '../application/create-application';
+
+export const ApplicationContext = createContext<Application | null>(null);
+
+export function useApplication(): Application {
+	const application = useContext(ApplicationContext);
+	if (!application) throw new Error('useApplication requires an ApplicationContext provider.');
+	return application;
+}
