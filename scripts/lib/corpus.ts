@@ -1,6 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
+import { readWavFile } from './wav-file';
 
 export const CORPUS_SAMPLE_RATE = 16_000;
 
@@ -45,4 +46,16 @@ export async function decodeClip(corpusDirectory: string, clip: CorpusClip): Pro
 	} finally {
 		decoder.free();
 	}
+}
+
+/** Returns the measured rooms of one split, at `CORPUS_SAMPLE_RATE`. */
+export function readRoomResponses(
+	corpusDirectory: string,
+	split: 'train' | 'test'
+): Float32Array[] {
+	const directory = path.join(corpusDirectory, 'room-responses');
+	return readdirSync(directory)
+		.filter((fileName) => fileName.startsWith(`${split}-`))
+		.sort()
+		.map((fileName) => readWavFile(path.join(directory, fileName)).samples);
 }
