@@ -11,7 +11,7 @@ const TIPS: IconRowProps[] = [
 		icon: 'arrow-expand-horizontal',
 		title: 'Two metres away',
 		description:
-			'Keep the phone at least 2 m (6½ ft) from the crib, never in it. Start quiet, and play no louder or longer than needed.',
+			'Keep the phone at least 2\u00A0m (6½\u00A0ft) from the crib, never in it. Start quiet, and play no louder or longer than needed.',
 	},
 	{
 		icon: 'gesture-tap',

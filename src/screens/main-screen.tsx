@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
 	screen: { flex: 1 },
 	content: { flexGrow: 1, overflow: 'hidden' },
 	status: { zIndex: 1, paddingHorizontal: SCREEN_MARGIN },
-	spaciousStatus: { marginTop: SPACING.lg },
+	spaciousStatus: { marginTop: SPACING.md, gap: SPACING.xs },
 	statusDetail: {
 		minHeight: MIN_TOUCH_SIZE,
 		flexDirection: 'row',
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
 		rowGap: SPACING.xs,
 		marginTop: SPACING.xs,
 	},
-	core: { flexGrow: 1, minHeight: 132 },
+	core: { flexGrow: 1, minHeight: 104 },
 	footer: {
 		flexDirection: 'row',
 		flexWrap: 'wrap',

@@ -3,7 +3,17 @@ import type { AppStore } from '../state/app-state';
 import type { ClassifierService } from './classifier-service';
 import type { SessionService } from './session-service';
 
-/** Turns the audio engine's events into session events. Samples go no further than the classifier. */
+/** Hermes is slow per sample, and a level for display needs only a few hundred of them. */
+const LEVEL_STRIDE = 61;
+
+function estimateRms(samples: Float32Array): number {
+	let energy = 0;
+	for (let index = 0; index < samples.length; index += LEVEL_STRIDE)
+		energy += samples[index] ** 2;
+	return Math.sqrt(energy / Math.ceil(samples.length / LEVEL_STRIDE));
+}
+
+/** Turns the audio engine's events into session events. It keeps no samples. */
 export class EngineEventHandler {
 	constructor(
 		private readonly store: AppStore,
@@ -29,7 +39,7 @@ export class EngineEventHandler {
 	}
 
 	private async handleFrame({ samples, inputLevel }: AudioFrame): Promise<void> {
-		this.store.update({ inputLevel });
+		this.store.update({ roomLevel: estimateRms(samples) });
 		// Digital silence means a dead or muted microphone, and must not count as calm.
 		if (inputLevel === 0) return;
 		// Without a classifier nothing is heard, so the capture timeout is left to run.

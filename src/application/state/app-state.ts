@@ -24,8 +24,8 @@ export interface AppState {
 	readonly session: SessionState;
 	readonly startStatus: StartStatus;
 	readonly output: AudioOutput;
-	/** RMS of the raw microphone over the latest frame, from 0 to 1. */
-	readonly inputLevel: number;
+	/** RMS of the latest frame, from 0 to 1: the room without the app's own sound. */
+	readonly roomLevel: number;
 	readonly hasClassifierFailed: boolean;
 	readonly hasWriteFailed: boolean;
 }
@@ -43,7 +43,7 @@ export const INITIAL_APP_STATE: AppState = {
 	session: IDLE_SESSION,
 	startStatus: 'ready',
 	output: { systemVolume: 1, deviceName: null },
-	inputLevel: 0,
+	roomLevel: 0,
 	hasClassifierFailed: false,
 	hasWriteFailed: false,
 };

@@ -55,14 +55,12 @@ export function Core({ isAnimated }: CoreProps): ReactElement {
 
 	const soundTint = palette.soundTints[soundId];
 	const isSoothing = decoration === 'waves';
+	const haloTint = isSoothing ? palette.cryAccent : soundTint;
 	const isListening = decoration === 'ring' && hasNight;
 	return (
 		<View aria-hidden onLayout={handleLayout} style={styles.centered}>
 			<View style={{ width: size, height: size }}>
-				<Glow
-					tint={isSoothing ? palette.cryAccent : soundTint}
-					restingOpacity={glowOpacity}
-				/>
+				<Glow tint={haloTint} restingOpacity={glowOpacity} />
 				<Fade isShown={isListening}>
 					<ListeningRing tint={soundTint} isAnimated={isAnimated && isListening} />
 				</Fade>
@@ -70,7 +68,7 @@ export function Core({ isAnimated }: CoreProps): ReactElement {
 					<SoothingWaves tint={palette.cryAccent} isAnimated={isAnimated && isSoothing} />
 				</Fade>
 				<Animated.View style={[styles.centered, breathStyle]}>
-					<Halo tint={soundTint} isAnimated={isAnimated && !icon} />
+					<Halo tint={haloTint} isAnimated={isAnimated && !icon} />
 					<CoreLayer>
 						<Moon tint={soundTint} isLit={!icon} />
 					</CoreLayer>

@@ -17,8 +17,8 @@ const LOUD_DBFS = -20;
 const LOUDNESS_STEP_COUNT = 5;
 
 /** From 0 to 1, in steps, so that a steady room causes no render. */
-function getLoudness(inputLevel: number): number {
-	const fraction = (20 * Math.log10(inputLevel) - QUIET_DBFS) / (LOUD_DBFS - QUIET_DBFS);
+function getLoudness(roomLevel: number): number {
+	const fraction = (20 * Math.log10(roomLevel) - QUIET_DBFS) / (LOUD_DBFS - QUIET_DBFS);
 	return Math.round(clampNumber(fraction, 0, 1) * LOUDNESS_STEP_COUNT) / LOUDNESS_STEP_COUNT;
 }
 
@@ -52,7 +52,7 @@ interface ListeningRingProps {
 }
 
 export function ListeningRing({ tint, isAnimated }: ListeningRingProps): ReactElement {
-	const targetLoudness = useSelector((state) => getLoudness(state.inputLevel));
+	const targetLoudness = useSelector((state) => getLoudness(state.roomLevel));
 	const loudness = useTransitionValue(targetLoudness, MS_PER_SECOND);
 	const phase = useLoop(DURATIONS_MS.ringTurn, isAnimated);
 	const turnStyle = useAnimatedStyle(() => ({

@@ -36,10 +36,7 @@ export function NightList(): ReactElement {
 	const visibleCount = useSelector((state) => TIER_LIMITS[state.tier].visibleNightCount);
 	const limitNotice =
 		nights.length > visibleCount ? (
-			<Notice
-				icon="lock"
-				message="Older nights are kept on this phone. Plus shows them all."
-			/>
+			<Notice icon="lock" message="Older nights are kept. Plus shows them all." />
 		) : null;
 	return (
 		<FlatList

@@ -1,4 +1,5 @@
 import { intlFormat } from 'date-fns/intlFormat';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClockValue } from '../../hooks/use-clock-value';
@@ -8,9 +9,8 @@ import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 
 function TimeOfDay(): ReactElement {
-	const time = useClockValue((epochMs) =>
-		intlFormat(epochMs, { hour: 'numeric', minute: '2-digit' })
-	);
+	const minuteEpochMs = useClockValue((epochMs) => startOfMinute(epochMs).getTime());
+	const time = intlFormat(minuteEpochMs, { hour: 'numeric', minute: '2-digit' });
 	return (
 		<AppText variant="label" color="textMuted" isTabular>
 			{time}

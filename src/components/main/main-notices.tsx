@@ -11,7 +11,7 @@ import { Notice, type NoticeProps } from '../ui/notice';
 const STATUS_NOTICES: Partial<Record<MainStatus, NoticeProps>> = {
 	microphoneDenied: {
 		icon: 'shield-lock-outline',
-		message: 'Hushling listens on this phone and records nothing.',
+		message: 'It’s only used to hear crying. Nothing is recorded.',
 	},
 	engineFailed: {
 		icon: 'phone-outline',
@@ -19,19 +19,18 @@ const STATUS_NOTICES: Partial<Record<MainStatus, NoticeProps>> = {
 	},
 	paused: {
 		icon: 'phone-outline',
-		message:
-			'A call or another app has the sound. The night goes on if it’s back within 10 minutes.',
+		message: 'A call or another app has the sound. Hushling waits up to 10 minutes.',
 	},
 	captureFailed: {
 		icon: 'microphone-off',
 		message: 'Cries won’t be answered for now. Hushling keeps trying.',
 		isWarning: true,
 	},
-	soundOnly: { icon: 'microphone-off', message: 'Not listening, and not writing in the diary.' },
+	soundOnly: { icon: 'microphone-off', message: 'Not listening for cries.' },
 };
 
 const MUTED_MESSAGES: Record<MutedControl, string> = {
-	system: 'Your phone’s volume is too low to hear. Turn it up.',
+	system: 'Your phone’s volume is too low.',
 	app: 'Too quiet to hear. Turn it up in Sound & timer.',
 };
 
@@ -122,6 +121,6 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		gap: SPACING.xs,
 		paddingHorizontal: SCREEN_MARGIN,
-		paddingBottom: SPACING.xs,
+		paddingBottom: SPACING.sm,
 	},
 });

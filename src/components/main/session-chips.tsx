@@ -4,6 +4,7 @@ import { getRemainingTimerSeconds } from '../../domain/session/sleep-timer';
 import { getCurrentVolume } from '../../domain/session/volume';
 import { getRemainingRampSeconds } from '../../domain/volume-ramp';
 import { useApplication } from '../../hooks/use-application';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useSessionSelector } from '../../hooks/use-selector';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
@@ -20,10 +21,12 @@ function TimerChip(): ReactElement | null {
 function VolumeChip(): ReactElement {
 	const volume = useSessionSelector((session) => Math.round(getCurrentVolume(session))) ?? 0;
 	const targetVolume = useSessionSelector((session) => session.ramp.targetVolume) ?? 0;
+	// A small phone drops the first word, so that both chips stay on one line.
+	const rampLabel = useIsCompact() ? `${volume}` : `Volume ${volume}`;
 	if (volume < targetVolume)
-		return <Chip icon="trending-up" label={`Volume ${volume}, rising to ${targetVolume}`} />;
+		return <Chip icon="trending-up" label={`${rampLabel}, rising to ${targetVolume}`} />;
 	if (volume > targetVolume)
-		return <Chip icon="trending-down" label={`Volume ${volume}, easing to ${targetVolume}`} />;
+		return <Chip icon="trending-down" label={`${rampLabel}, easing to ${targetVolume}`} />;
 	return <Chip icon="volume-medium" label={`Volume ${volume}`} />;
 }
 

@@ -10,7 +10,6 @@ import Animated, {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Tier } from '../../domain/entitlement';
-import { wrapNumber } from '../../domain/number';
 import type { SoundId } from '../../domain/sound';
 import { isSoundUnlocked } from '../../domain/tier-limits';
 import { useIsCompact } from '../../hooks/use-is-compact';
@@ -18,7 +17,7 @@ import { SNAP_SPRING } from '../../theme/motion';
 import { PRESSED_OPACITY, SPACING } from '../../theme/shapes';
 import { SOUND_CATALOG, STREAM_ORDER } from './sound-catalog';
 import { StreamItem } from './stream-item';
-import { findTappedOffset, getRingOffset } from './stream-layout';
+import { findTappedOffset, getRingOffset, getSoundAt } from './stream-layout';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 /** A released swipe travels as far as its velocity would carry it in this time. */
@@ -35,10 +34,6 @@ interface SoundStreamProps {
 	/** A swipe ended on this sound. */
 	readonly onCenter: (soundId: SoundId) => void;
 	readonly onPress: (soundId: SoundId) => void;
-}
-
-function getSoundAt(index: number): SoundId {
-	return STREAM_ORDER[wrapNumber(index, STREAM_ORDER.length)];
 }
 
 /** The seven sounds on a ring that follows the finger. It spans the width of the screen. */

@@ -35,17 +35,19 @@ export function SliderRow({
 }: SliderRowProps): ReactElement {
 	const palette = usePalette();
 	const color = isDisabled ? palette.outline : (tint ?? palette.primary);
+	// The slider treats a value of 0 as unset and shows its minimum, so it counts steps from 0.
+	const getStepIndex = (rangeValue: number): number =>
+		Math.round((rangeValue - range.minimum) / range.step);
 	return (
 		<View style={styles.row}>
 			{leading}
 			<Slider
 				aria-label={label}
-				minimumValue={range.minimum}
-				maximumValue={range.maximum}
-				step={range.step}
-				value={value}
+				maximumValue={getStepIndex(range.maximum)}
+				step={1}
+				value={getStepIndex(value)}
 				disabled={isDisabled}
-				onValueChange={onChange}
+				onValueChange={(stepIndex) => onChange(range.minimum + stepIndex * range.step)}
 				minimumTrackTintColor={color}
 				maximumTrackTintColor={palette.outline}
 				thumbTintColor={color}
