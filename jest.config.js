@@ -5,6 +5,8 @@ function createProject(platform) {
 		roots: ['<rootDir>/test'],
 		testMatch: ['**/*.test.tsx'],
 		resolver: 'react-native-worklets/jest/resolver',
+		// Worklets call back into JavaScript through queueMicrotask.
+		fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
 		setupFiles: ['react-native-gesture-handler/jestSetup'],
 		setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
 	};
