@@ -19,6 +19,11 @@ body {
 	user-select: none;
 }
 
+/* A phone composites each animated view. Chromium repaints them instead, and leaves seams. */
+.phone div:has(> svg) {
+	will-change: transform;
+}
+
 .phone.framed {
 	border-radius: 44px;
 	box-shadow:

@@ -1,25 +1,25 @@
 import { use, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { App } from '../../src/app';
-import { createRig } from './create-rig';
+import { createHarness } from './create-harness';
 import { ControlPanel } from './panel/control-panel';
 import { PhoneFrame } from './phone-frame';
 import './preview.css';
 
 const NARROW_WINDOW_WIDTH = 820;
 
-const rigPromise = createRig();
+const harnessPromise = createHarness();
 
 export function Preview(): ReactElement {
-	const rig = use(rigPromise);
+	const harness = use(harnessPromise);
 	const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 	const [isPanelOpen, setIsPanelOpen] = useState(false);
 	return (
 		<div className={isNarrow ? 'preview narrow' : 'preview'}>
 			<PhoneFrame isFullWindow={isNarrow}>
-				<App application={rig.application} />
+				<App application={harness.application} />
 			</PhoneFrame>
-			<ControlPanel rig={rig} isHidden={isNarrow && !isPanelOpen} />
+			<ControlPanel harness={harness} isHidden={isNarrow && !isPanelOpen} />
 			{isNarrow && (
 				<button
 					className="panel-toggle"

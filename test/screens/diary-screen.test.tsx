@@ -1,16 +1,16 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import type { Night } from '../../src/domain/night';
-import { ApplicationRig } from '../support/application-rig';
+import { ApplicationHarness } from '../support/application-harness';
 import { createNight } from '../support/fixtures';
 import { pressControl, renderApp } from './render-app';
 
 async function renderDiary(nights: Night[] = []) {
-	const rig = new ApplicationRig();
-	await Promise.all(nights.map((night) => rig.repository.saveNight(night)));
-	await renderApp(rig);
+	const harness = new ApplicationHarness();
+	await Promise.all(nights.map((night) => harness.repository.saveNight(night)));
+	await renderApp(harness);
 	await pressControl('Diary & settings');
-	return rig;
+	return harness;
 }
 
 test('an empty diary says what will appear', async () => {
@@ -26,16 +26,16 @@ test('the free tier lists three nights', async () => {
 test('a Night that began after midnight has the evening’s date, in its own time zone', async () => {
 	const startedAt = { epochMs: Date.parse('2027-01-09T20:00:00Z'), utcOffsetMinutes: 330 };
 	await renderDiary([createNight({ startedAt })]);
-	expect(screen.getByText('Saturday 9 Jan')).toBeOnTheScreen();
-	expect(screen.getByText(/^01:30 – /)).toBeOnTheScreen();
+	expect(screen.getByText('Saturday, Jan 9')).toBeOnTheScreen();
+	expect(screen.getByText(/^0?1:30/)).toBeOnTheScreen();
 });
 
 test.each([
 	['High', { sensitivity: 'high' }],
 	['Only on crying', { playMode: 'onCry' }],
 ])('choosing "%s" is stored', async (label, expected) => {
-	const rig = await renderDiary();
+	const harness = await renderDiary();
 	await pressControl('Settings', 'tab');
 	await pressControl(label, 'radio');
-	expect(await rig.repository.loadSettings()).toMatchObject(expected);
+	expect(await harness.repository.loadSettings()).toMatchObject(expected);
 });

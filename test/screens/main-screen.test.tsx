@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { ApplicationRig } from '../support/application-rig';
+import { ApplicationHarness } from '../support/application-harness';
 import { createEpisodes, createNight } from '../support/fixtures';
 import {
 	pressControl,
@@ -14,17 +14,17 @@ import {
 const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 async function renderDenied() {
-	const rig = new ApplicationRig();
-	rig.engine.permission = 'denied';
-	return renderNight(rig);
+	const harness = new ApplicationHarness();
+	harness.engine.permission = 'denied';
+	return renderNight(harness);
 }
 
-async function createRankedRig() {
-	const rig = new ApplicationRig();
-	await rig.repository.saveNight(
+async function createRankedHarness() {
+	const harness = new ApplicationHarness();
+	await harness.repository.saveNight(
 		createNight({ episodes: createEpisodes('brown', [30, 40, 50]) })
 	);
-	return rig;
+	return harness;
 }
 
 test('a tap on the core starts listening', async () => {
@@ -33,31 +33,31 @@ test('a tap on the core starts listening', async () => {
 });
 
 test('a start that is still pending says so', async () => {
-	const rig = new ApplicationRig();
-	rig.engine.requestMicrophonePermission = () => new Promise(() => {});
-	await renderNight(rig);
+	const harness = new ApplicationHarness();
+	harness.engine.requestMicrophonePermission = () => new Promise(() => {});
+	await renderNight(harness);
 	expectText('Starting');
 });
 
 test('soothing shows the rising volume', async () => {
-	const rig = await renderNight();
-	await runAction(() => rig.feedFrames(10, 0.9));
+	const harness = await renderNight();
+	await runAction(() => harness.feedFrames(10, 0.9));
 	expectText('Soothing');
 	expectText(/37, rising to 40$/);
 });
 
 test('a status change is announced and the countdown is not', async () => {
-	const rig = await renderNight();
-	await runAction(() => rig.application.selectTimer(15));
+	const harness = await renderNight();
+	await runAction(() => harness.application.selectTimer(15));
 	const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-	await runAction(() => rig.feedFrames(10, 0.9));
+	await runAction(() => harness.feedFrames(10, 0.9));
 	expect(announce.mock.calls).toEqual([['Soothing']]);
 });
 
 test('"Open settings" opens the system settings', async () => {
-	const rig = await renderDenied();
+	const harness = await renderDenied();
 	await pressControl('Open settings');
-	expect(rig.engine.settingsOpenCount).toBe(1);
+	expect(harness.engine.settingsOpenCount).toBe(1);
 });
 
 test('"Play sound only" plays without listening', async () => {
@@ -67,40 +67,40 @@ test('"Play sound only" plays without listening', async () => {
 });
 
 test('"Play" starts a sound that is waiting for a cry', async () => {
-	const rig = await renderApp();
-	await runAction(() => rig.application.settings.updateSettings({ playMode: 'onCry' }));
+	const harness = await renderApp();
+	await runAction(() => harness.application.settings.updateSettings({ playMode: 'onCry' }));
 	await pressControl('Start the night');
 	expectText('Plays at the first cry');
 	await pressControl('Play');
-	expect(rig.engine.ramp?.targetVolume).toBe(30);
+	expect(harness.engine.ramp?.targetVolume).toBe(30);
 });
 
 test('a dead microphone is shown', async () => {
-	const rig = await renderNight();
-	await runAction(() => rig.feedFrames(7, 0, 0));
+	const harness = await renderNight();
+	await runAction(() => harness.feedFrames(7, 0, 0));
 	expectText('Can’t hear right now');
 });
 
 test('"Resume" continues a paused Night', async () => {
-	const rig = await renderNight();
-	await runAction(() => rig.engine.emitEvent({ type: 'interruptionBegan' }));
+	const harness = await renderNight();
+	await runAction(() => harness.engine.emitEvent({ type: 'interruptionBegan' }));
 	expectText('Paused');
 	await pressControl('Resume');
 	expectText('Listening');
 });
 
 test('an interruption that timed out is explained', async () => {
-	const rig = await renderNight();
-	await runAction(() => rig.engine.emitEvent({ type: 'interruptionBegan' }));
-	rig.clock.advanceMonotonicTime(601_000);
-	await runAction(() => rig.engine.emitEvent({ type: 'interruptionEnded' }));
+	const harness = await renderNight();
+	await runAction(() => harness.engine.emitEvent({ type: 'interruptionBegan' }));
+	harness.clock.advanceMonotonicTime(601_000);
+	await runAction(() => harness.engine.emitEvent({ type: 'interruptionEnded' }));
 	expectText(/over 10 minutes/);
 });
 
 test('a muted phone is shown before the start', async () => {
-	const rig = await renderApp();
+	const harness = await renderApp();
 	await runAction(() =>
-		rig.engine.emitEvent({
+		harness.engine.emitEvent({
 			type: 'outputChanged',
 			output: { systemVolume: 0, deviceName: null },
 		})
@@ -109,15 +109,15 @@ test('a muted phone is shown before the start', async () => {
 });
 
 test('an app volume of 0 is shown before the start', async () => {
-	const rig = await renderApp();
-	await runAction(() => rig.application.settings.updateSettings({ volume: 0 }));
+	const harness = await renderApp();
+	await runAction(() => harness.application.settings.updateSettings({ volume: 0 }));
 	expectText(/Too quiet to hear/);
 });
 
 test('an output that is not the phone is named', async () => {
-	const rig = await renderNight();
+	const harness = await renderNight();
 	await runAction(() =>
-		rig.engine.emitEvent({
+		harness.engine.emitEvent({
 			type: 'routeChanged',
 			output: { systemVolume: 1, deviceName: 'Shelf' },
 		})
@@ -126,28 +126,28 @@ test('an output that is not the phone is named', async () => {
 });
 
 test('a classifier failure is shown', async () => {
-	const rig = new ApplicationRig();
-	rig.shouldFailClassifierLoad = true;
-	await renderApp(rig);
+	const harness = new ApplicationHarness();
+	harness.shouldFailClassifierLoad = true;
+	await renderApp(harness);
 	expectText(/Cry detection isn’t working/);
 });
 
 test('a storage failure is shown', async () => {
-	const rig = new ApplicationRig();
-	rig.storage.shouldFailWrites = true;
-	await renderNight(rig);
+	const harness = new ApplicationHarness();
+	harness.storage.shouldFailWrites = true;
+	await renderNight(harness);
 	expectText(/can’t be saved/);
 });
 
 test('auto-pick is announced before the start', async () => {
-	const rig = await createRankedRig();
-	await rig.billing.purchase('lifetime');
-	await renderApp(rig);
+	const harness = await createRankedHarness();
+	await harness.billing.purchase('lifetime');
+	await renderApp(harness);
 	expectText('Auto-pick will start with Brown noise');
 });
 
 test('a screen reader moves the stream and hears the badge', async () => {
-	await renderApp(await createRankedRig());
+	await renderApp(await createRankedHarness());
 	await triggerAccessibilityAction('Sound', 'increment');
 	expect(screen.getByLabelText('Sound')).toHaveAccessibilityValue({ text: 'Brown noise, best' });
 });

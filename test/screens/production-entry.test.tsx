@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { audioEngineModule } from '../../modules/audio-engine/src/audio-engine-module';
-import { flushPromises } from '../support/application-rig';
+import { flushPromises } from '../support/application-harness';
 import { pressControl, runAction } from './render-app';
 import '../../index';
 

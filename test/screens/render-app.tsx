@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/app';
-import { ApplicationRig, flushPromises } from '../support/application-rig';
+import { ApplicationHarness, flushPromises } from '../support/application-harness';
 
 /** Runs `action` and renders everything that it causes. */
 export async function runAction(action: () => unknown) {
@@ -10,21 +10,21 @@ export async function runAction(action: () => unknown) {
 	});
 }
 
-export async function renderApp(rig = new ApplicationRig()) {
-	await rig.launch();
-	render(<App application={rig.application} />);
+export async function renderApp(harness = new ApplicationHarness()) {
+	await harness.launch();
+	render(<App application={harness.application} />);
 	await runAction(flushPromises);
-	return rig;
+	return harness;
 }
 
 export function pressControl(name: string, role = 'button') {
 	return runAction(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
-export async function renderNight(rig?: ApplicationRig) {
-	const renderedRig = await renderApp(rig);
+export async function renderNight(harness?: ApplicationHarness) {
+	const renderedHarness = await renderApp(harness);
 	await pressControl('Start the night');
-	return renderedRig;
+	return renderedHarness;
 }
 
 export function triggerAccessibilityAction(label: string, actionName: string) {

@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressControl, renderNight, runAction } from './render-app';
 
 async function renderPanel() {
-	const rig = await renderNight();
+	const harness = await renderNight();
 	await pressControl('Sound & timer');
-	return rig;
+	return harness;
 }
 
 function moveSlider(label: string, stepIndex: number) {
@@ -13,15 +13,15 @@ function moveSlider(label: string, stepIndex: number) {
 }
 
 test('the volume slider changes the running sound', async () => {
-	const rig = await renderPanel();
+	const harness = await renderPanel();
 	await moveSlider('Volume', 45);
-	expect(rig.engine.ramp?.targetVolume).toBe(45);
+	expect(harness.engine.ramp?.targetVolume).toBe(45);
 });
 
 test('a timer chip starts a countdown', async () => {
-	const rig = await renderPanel();
+	const harness = await renderPanel();
 	await pressControl('30 minutes', 'radio');
-	await runAction(() => rig.feedFrames(5, 0));
+	await runAction(() => harness.feedFrames(5, 0));
 	expect(screen.getByText('Fades out in 29:55. Listening goes on.')).toBeOnTheScreen();
 });
 
@@ -49,8 +49,8 @@ test('a neutral tone is at the middle of its slider', async () => {
 });
 
 test('with Plus the tone slider shapes the running sound', async () => {
-	const rig = await renderPanel();
-	await runAction(() => rig.billing.purchase('lifetime'));
+	const harness = await renderPanel();
+	await runAction(() => harness.billing.purchase('lifetime'));
 	await moveSlider('Tone', 10);
-	expect(rig.engine.sound?.shaping.tone).toBe(-0.5);
+	expect(harness.engine.sound?.shaping.tone).toBe(-0.5);
 });

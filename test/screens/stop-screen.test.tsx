@@ -4,10 +4,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { pressControl, renderNight, runAction, triggerAccessibilityAction } from './render-app';
 
 async function renderConfirmation() {
-	const rig = await renderNight();
-	await runAction(() => rig.feedFrames(125, 0.9));
+	const harness = await renderNight();
+	await runAction(() => harness.feedFrames(125, 0.9));
 	await pressControl('End the night');
-	return rig;
+	return harness;
 }
 
 test('the confirmation sums up the Night', async () => {
@@ -18,16 +18,16 @@ test('the confirmation sums up the Night', async () => {
 });
 
 test('a long press ends the Night and closes the confirmation', async () => {
-	const rig = await renderConfirmation();
+	const harness = await renderConfirmation();
 	await runAction(() => fireGestureHandler(getByGestureTestId('hold')));
-	expect(rig.state.nights[0].status).toBe('ended');
+	expect(harness.state.nights[0].status).toBe('ended');
 	expect(screen.getByText('Ready for bed')).toBeOnTheScreen();
 });
 
 test('a screen reader ends the Night without holding', async () => {
-	const rig = await renderConfirmation();
+	const harness = await renderConfirmation();
 	await triggerAccessibilityAction('Stop and save the night', 'activate');
-	expect(rig.engine.isRunning).toBe(false);
+	expect(harness.engine.isRunning).toBe(false);
 });
 
 test('"Keep listening" leaves the Night running', async () => {

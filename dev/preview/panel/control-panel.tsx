@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Rig } from '../create-rig';
+import type { Harness } from '../create-harness';
 import { DataControls } from './data-controls';
 import { PhoneControls } from './phone-controls';
 import { Readouts } from './readouts';
@@ -7,19 +7,19 @@ import { RoomControls } from './room-controls';
 import { TimeControls } from './time-controls';
 
 interface ControlPanelProps {
-	readonly rig: Rig;
+	readonly harness: Harness;
 	readonly isHidden: boolean;
 }
 
-export function ControlPanel({ rig, isHidden }: ControlPanelProps): ReactElement {
+export function ControlPanel({ harness, isHidden }: ControlPanelProps): ReactElement {
 	return (
 		<aside className="panel" aria-label="Control panel" hidden={isHidden}>
 			<h2>Preview controls</h2>
-			<Readouts rig={rig} />
-			<RoomControls rig={rig} />
-			<TimeControls rig={rig} />
-			<PhoneControls rig={rig} />
-			<DataControls rig={rig} />
+			<Readouts harness={harness} />
+			<RoomControls harness={harness} />
+			<TimeControls harness={harness} />
+			<PhoneControls harness={harness} />
+			<DataControls harness={harness} />
 		</aside>
 	);
 }

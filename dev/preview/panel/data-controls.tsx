@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ReactElement } from 'react';
 import { createSampleDiary } from '../../sample-diary';
-import type { Rig } from '../create-rig';
+import type { Harness } from '../create-harness';
 import { Checkbox } from './fields';
 
 async function resetApp(): Promise<void> {
@@ -10,10 +10,12 @@ async function resetApp(): Promise<void> {
 }
 
 interface DataControlsProps {
-	readonly rig: Rig;
+	readonly harness: Harness;
 }
 
-export function DataControls({ rig: { application, billing } }: DataControlsProps): ReactElement {
+export function DataControls({
+	harness: { application, billing },
+}: DataControlsProps): ReactElement {
 	const handleSampleDiary = (): void =>
 		createSampleDiary(new Date()).forEach((night) => application.diary.saveNight(night));
 	return (

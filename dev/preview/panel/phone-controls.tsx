@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import type { Rig } from '../create-rig';
+import type { Harness } from '../create-harness';
 import { Checkbox } from './fields';
 
 interface PhoneControlsProps {
-	readonly rig: Rig;
+	readonly harness: Harness;
 }
 
 export function PhoneControls({
-	rig: { application, engine, store },
+	harness: { application, engine, store },
 }: PhoneControlsProps): ReactElement {
 	const handlePermission = (isDenied: boolean): void => {
 		engine.setMicrophonePermission(isDenied ? 'denied' : 'granted');

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { convertGainToDecibels } from '../../room/levels';
-import type { Rig } from '../create-rig';
+import type { Harness } from '../create-harness';
 import { usePolledValue } from '../use-polled-value';
 
 interface ReadoutsProps {
-	readonly rig: Rig;
+	readonly harness: Harness;
 }
 
-export function Readouts({ rig: { engine, room, store } }: ReadoutsProps): ReactElement {
+export function Readouts({ harness: { engine, room, store } }: ReadoutsProps): ReactElement {
 	const probability = usePolledValue(() => store.getState().probability);
 	const volume = usePolledValue(() => Math.round(engine.getVolume()));
 	const levelDbfs = usePolledValue(() => Math.round(convertGainToDecibels(room.playbackLevel)));

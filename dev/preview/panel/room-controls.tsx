@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { RoomSource } from '../audio/preview-room';
-import type { Rig } from '../create-rig';
+import type { Harness } from '../create-harness';
 import { Radio, Range } from './fields';
 
 const SOURCE_LABELS: [RoomSource, string][] = [
@@ -11,10 +11,10 @@ const SOURCE_LABELS: [RoomSource, string][] = [
 ];
 
 interface RoomControlsProps {
-	readonly rig: Rig;
+	readonly harness: Harness;
 }
 
-export function RoomControls({ rig: { room, store } }: RoomControlsProps): ReactElement {
+export function RoomControls({ harness: { room, store } }: RoomControlsProps): ReactElement {
 	const [source, setSource] = useState<RoomSource>('quiet');
 	const [hasRecording, setHasRecording] = useState(false);
 

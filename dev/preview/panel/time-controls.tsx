@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState, type ReactElement, type SubmitEvent } from 'react';
 import { MS_PER_SECOND } from '../../../src/domain/time';
-import type { Rig } from '../create-rig';
+import type { Harness } from '../create-harness';
 import { usePolledValue } from '../use-polled-value';
 import { Radio } from './fields';
 
@@ -10,10 +10,10 @@ const SPEEDS = [0, 1, 10, 60];
 const MAX_SKIP_SECONDS = 3600;
 
 interface TimeControlsProps {
-	readonly rig: Rig;
+	readonly harness: Harness;
 }
 
-export function TimeControls({ rig: { clock, timeDriver } }: TimeControlsProps): ReactElement {
+export function TimeControls({ harness: { clock, timeDriver } }: TimeControlsProps): ReactElement {
 	const [speed, setSpeed] = useState(timeDriver.speed);
 	const [isSkipping, setIsSkipping] = useState(false);
 	const clockText = usePolledValue(() => format(clock.getTime().timestamp.epochMs, 'HH:mm'));

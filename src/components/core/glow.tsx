@@ -1,4 +1,5 @@
 import { useId, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { useAnimatedVolume } from '../../hooks/use-animated-volume';
@@ -8,7 +9,6 @@ import { DURATIONS_MS } from '../../theme/motion';
 import { CORE_EXTENT } from './core-geometry';
 import { CoreLayer } from './core-layer';
 
-const GLOW_SCALE = 1.25;
 const OPACITY_AT_BASE_VOLUME = 0.3;
 
 interface GlowProps {
@@ -24,10 +24,9 @@ export function Glow({ tint, restingOpacity }: GlowProps): ReactElement {
 	const opacity = useTransitionValue(restingOpacity, DURATIONS_MS.stateChange);
 	const glowStyle = useAnimatedStyle(() => ({
 		opacity: Math.min(1, opacity.get() + (OPACITY_AT_BASE_VOLUME * volume.get()) / baseVolume),
-		transform: [{ scale: GLOW_SCALE }],
 	}));
 	return (
-		<CoreLayer style={glowStyle}>
+		<CoreLayer style={[styles.glow, glowStyle]}>
 			<Defs>
 				<RadialGradient id={gradientId}>
 					<Stop offset={0.3} stopColor={tint} stopOpacity={0.36} />
@@ -39,3 +38,7 @@ export function Glow({ tint, restingOpacity }: GlowProps): ReactElement {
 		</CoreLayer>
 	);
 }
+
+const styles = StyleSheet.create({
+	glow: { top: '-12%', right: '-12%', bottom: '-12%', left: '-12%' },
+});

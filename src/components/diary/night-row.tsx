@@ -7,7 +7,7 @@ import { RADII, SPACING } from '../../theme/shapes';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { formatCryCount } from '../ui/format-text';
-import { formatClockTime, formatNightDate } from './format-timestamp';
+import { formatClockTime, formatNightDate } from '../ui/format-timestamp';
 
 const MARKER_SIZE = 10;
 const STATUS_SUFFIXES: Record<NightStatus, string> = {

@@ -18,7 +18,7 @@ import { FakeBilling } from '../fakeBilling';
 import { PreviewRoom, SAMPLE_RATE } from './audio/preview-room';
 import { TimeDriver } from './time-driver';
 
-export interface RigState {
+export interface HarnessState {
 	/** The classifier's latest output. */
 	readonly probability: number | null;
 	readonly isClassifierBroken: boolean;
@@ -27,13 +27,13 @@ export interface RigState {
 }
 
 /** The app with the stand-ins that it runs on, for the control panel to operate. */
-export interface Rig {
+export interface Harness {
 	readonly application: Application;
 	readonly billing: FakeBilling;
 	readonly clock: SimulatedClock;
 	readonly engine: SimulatedAudioEngine;
 	readonly room: PreviewRoom;
-	readonly store: Store<RigState>;
+	readonly store: Store<HarnessState>;
 	readonly timeDriver: TimeDriver;
 }
 
@@ -42,7 +42,7 @@ async function fetchAsset(assetId: number): Promise<ArrayBuffer> {
 	return response.arrayBuffer();
 }
 
-function observeClassifier(classifier: CryClassifier, store: Rig['store']): CryClassifier {
+function observeClassifier(classifier: CryClassifier, store: Harness['store']): CryClassifier {
 	return {
 		async classifyFrame(samples) {
 			if (store.getState().isClassifierBroken)
@@ -54,7 +54,7 @@ function observeClassifier(classifier: CryClassifier, store: Rig['store']): CryC
 	};
 }
 
-function createFillableStorage(store: Rig['store']): KeyValueStorage {
+function createFillableStorage(store: Harness['store']): KeyValueStorage {
 	return {
 		...AsyncStorage,
 		async setItem(key, value) {
@@ -70,13 +70,13 @@ function loadRuntime(): Promise<unknown> {
 	return loadLiteRt('/litert/');
 }
 
-export async function createRig(): Promise<Rig> {
+export async function createHarness(): Promise<Harness> {
 	const [coreBytes, modelBytes] = await Promise.all([
 		fetchAsset(coreAsset),
 		fetchAsset(modelAsset),
 		loadRuntime(),
 	]);
-	const store = createStore<RigState>({
+	const store = createStore<HarnessState>({
 		probability: null,
 		isClassifierBroken: false,
 		isStorageFull: false,

@@ -15,7 +15,7 @@ export async function flushPromises() {
 }
 
 /** The real services and repository, on fakes that a test controls. */
-export class ApplicationRig {
+export class ApplicationHarness {
 	readonly clock = new SimulatedClock();
 	readonly engine = new FakeAudioEngine();
 	readonly billing = new FakeBilling(this.clock);
@@ -82,7 +82,7 @@ export class ApplicationRig {
 	}
 }
 
-export async function startRigNight() {
-	const rig = await new ApplicationRig().launch();
-	return rig.startNight();
+export async function startHarnessNight() {
+	const harness = await new ApplicationHarness().launch();
+	return harness.startNight();
 }
