@@ -4,12 +4,12 @@ import { SimulatedAudioEngine } from '../../dev/audio-engine/simulated-audio-eng
 import { SimulatedClock } from '../../dev/audio-engine/simulated-clock';
 import { loadNodeClassifier } from '../../dev/classifier/node-classifier';
 import { FakeBilling } from '../../dev/fakeBilling';
+import { MemoryStorage } from '../../dev/memory-storage';
 import { applyGain, computeRms } from '../../dev/room/levels';
 import { RoomSimulator } from '../../dev/room/room-simulator';
 import { synthesizeCry } from '../../dev/room/synthesized-cry';
 import { createApplication } from '../../src/application/create-application';
 import { createKeyValueRepository } from '../../src/infrastructure/storage/key-value-repository';
-import { MemoryStorage } from '../support/memory-storage';
 
 const SAMPLE_RATE = 16_000;
 const CRY_RMS = 0.02;

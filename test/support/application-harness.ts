@@ -1,10 +1,10 @@
 import { SimulatedClock } from '../../dev/audio-engine/simulated-clock';
 import { FakeBilling } from '../../dev/fakeBilling';
+import { MemoryStorage } from '../../dev/memory-storage';
 import { createApplication } from '../../src/application/create-application';
 import type { CryClassifier } from '../../src/application/ports/cry-classifier';
 import { createKeyValueRepository } from '../../src/infrastructure/storage/key-value-repository';
 import { FakeAudioEngine } from './fake-audio-engine';
-import { MemoryStorage } from './memory-storage';
 
 /** More than the longest chain of awaits that one event starts. */
 const MICROTASK_COUNT = 100;

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
+import { MemoryStorage } from '../../../dev/memory-storage';
 import { FREE_ENTITLEMENT } from '../../../src/domain/entitlement';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { createKeyValueRepository } from '../../../src/infrastructure/storage/key-value-repository';
 import { createEpisode, createNight } from '../../support/fixtures';
-import { MemoryStorage } from '../../support/memory-storage';
 import version1Items from './version-1.json';
 
 function createRepository(items: Record<string, string> = {}) {

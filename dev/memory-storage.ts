@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/infrastructure/storage/key-value-repository';
+import type { KeyValueStorage } from '../src/infrastructure/storage/key-value-repository';
 
 export class MemoryStorage implements KeyValueStorage {
 	readonly items = new Map<string, string>();
