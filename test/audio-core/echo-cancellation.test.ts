@@ -60,8 +60,12 @@ describe('the canceller', () => {
 		expect(startTrial({ delaySeconds }).measureReductionAfter(5)).toBeGreaterThan(25);
 	});
 
-	it.each([-30, 15])('converges on an echo %i dB from the playback level', (gainDb) => {
+	it.each([
+		[-30, TRIAL_VOLUME],
+		[35, 5],
+	])('converges on an echo %i dB from the playback at volume %i', (gainDb, volume) => {
 		const trial = startTrial({ echoGain: convertDecibelsToGain(gainDb) });
+		rampVolume(trial, volume, 0);
 		expect(trial.measureReductionAfter(5)).toBeGreaterThan(25);
 	});
 
