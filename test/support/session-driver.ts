@@ -10,15 +10,12 @@ import {
 import { getRemainingTimerSeconds } from '../../src/domain/session/sleep-timer';
 import { getCurrentVolume } from '../../src/domain/session/volume';
 
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+
 export const START_EPOCH_MS = Date.UTC(2027, 0, 11, 20);
 
 const DEFAULT_CONFIG: SessionConfig = {
-	volume: 30,
-	autoVolume: true,
-	boost: 10,
-	timerMinutes: null,
-	sensitivity: 'normal',
-	playMode: 'always',
+	...DEFAULT_SETTINGS,
 	soundId: 'pink',
 	shaping: { tone: 0, texture: 0.5 },
 };

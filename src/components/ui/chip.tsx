@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePalette } from '../../hooks/use-palette';
-import { RADII, SPACING } from '../../theme/shapes';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { pillStyles } from './pill-styles';
 
 interface ChipProps {
 	readonly icon: IconName;
@@ -13,24 +13,11 @@ interface ChipProps {
 export function Chip({ icon, label }: ChipProps): ReactElement {
 	const palette = usePalette();
 	return (
-		<View style={[styles.chip, { backgroundColor: palette.surface }]}>
+		<View style={[pillStyles.pill, { backgroundColor: palette.surface }]}>
 			<Icon name={icon} size={16} color="textMuted" />
-			<AppText variant="smallLabel" color="textMuted" isTabular style={styles.label}>
+			<AppText variant="smallLabel" color="textMuted" isTabular style={pillStyles.text}>
 				{label}
 			</AppText>
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	chip: {
-		flexDirection: 'row',
-		alignItems: 'center',
-		maxWidth: '100%',
-		gap: SPACING.sm,
-		paddingHorizontal: SPACING.md,
-		paddingVertical: SPACING.sm,
-		borderRadius: RADII.control,
-	},
-	label: { flexShrink: 1 },
-});

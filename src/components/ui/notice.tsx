@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePalette } from '../../hooks/use-palette';
-import { RADII, SPACING } from '../../theme/shapes';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { pillStyles } from './pill-styles';
 
 export interface NoticeProps {
 	readonly icon: IconName;
@@ -17,29 +17,16 @@ export function Notice({ icon, message, isWarning = false }: NoticeProps): React
 		<View
 			accessible
 			role={isWarning ? 'alert' : undefined}
-			style={[styles.notice, { backgroundColor: palette.surfaceLow }]}
+			style={[pillStyles.pill, { backgroundColor: palette.surfaceLow }]}
 		>
 			<Icon name={icon} size={18} color={isWarning ? 'cryAccent' : 'textMuted'} />
 			<AppText
 				variant="caption"
 				color={isWarning ? 'text' : 'textMuted'}
-				style={styles.message}
+				style={pillStyles.text}
 			>
 				{message}
 			</AppText>
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	notice: {
-		flexDirection: 'row',
-		alignItems: 'center',
-		maxWidth: '100%',
-		gap: SPACING.sm,
-		paddingHorizontal: SPACING.md,
-		paddingVertical: SPACING.sm,
-		borderRadius: RADII.control,
-	},
-	message: { flexShrink: 1 },
-});
