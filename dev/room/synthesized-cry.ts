@@ -24,7 +24,7 @@ const HARMONIC_COUNT = 8;
 const ONSET_SECONDS = 0.04;
 const PAUSE_SECONDS = 0.06;
 const TREMOR_HZ = 9;
-const TREMOR_DEPTH = 0.012;
+const TREMOR_DEPTH = 0.03;
 const JITTER_DEPTH = 0.012;
 const SHIMMER_DEPTH = 0.1;
 /** The resonances of an infant's open vocal tract, which is about 8 cm long. */
