@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 /** Sends the first input channel to the page. */
 class MicrophoneProcessor extends AudioWorkletProcessor {
 	process([channels]) {

@@ -7,6 +7,7 @@ import { ChoiceChips, type Choice } from '../ui/choice-chips';
 import { Disclaimer } from '../ui/disclaimer';
 import { Section } from '../ui/section';
 import { SheetContent } from '../ui/sheet-content';
+import { Credits } from './credits';
 
 const SENSITIVITY_CHOICES: Choice<Sensitivity>[] = [
 	{ value: 'low', label: 'Low' },
@@ -52,6 +53,7 @@ export function ListeningSettings(): ReactElement {
 				/>
 			</Section>
 			<Disclaimer />
+			<Credits />
 		</SheetContent>
 	);
 }
