@@ -7,8 +7,11 @@ from tensorflow.python.framework.convert_to_constants import convert_variables_t
 from audio import FRAME_SAMPLE_COUNT
 from spectrogram import compute_features
 
-# Samples lie from -1 to 1, so a larger mean square (or NaN) marks a corrupt frame.
-MAXIMUM_MEAN_SQUARE = 16.0
+# -66 dBFS, 11 dB below the quietest training frame. The network ignores level, and without this
+# limit it can mistake an inaudible leftover of the fan's tone for a distant cry.
+MINIMUM_RMS = 5e-4
+# Samples lie from -1 to 1, so a larger RMS (or NaN) marks a corrupt frame.
+MAXIMUM_RMS = 4.0
 # Pooling the frame as a matrix is several times faster in TFLite than reducing it as a vector.
 ROW_COUNT = 125
 
@@ -21,7 +24,8 @@ def convert_to_tflite(network: keras.Model, logit_offset: float) -> bytes:
         probability = tf.sigmoid(tf.reshape(cry_logit, [1]) + logit_offset)
         squares = tf.square(tf.reshape(waveform, [1, ROW_COUNT, 1, -1]))
         mean_square = tf.reduce_mean(tf.nn.avg_pool2d(squares, [ROW_COUNT, 1], 1, "VALID"))
-        return tf.where(tf.reshape(mean_square, [1]) < MAXIMUM_MEAN_SQUARE, probability, 0.0)
+        rms = tf.sqrt(tf.reshape(mean_square, [1]))
+        return tf.where((rms > MINIMUM_RMS) & (rms < MAXIMUM_RMS), probability, 0.0)
 
     signature = tf.TensorSpec([FRAME_SAMPLE_COUNT], tf.float32, name="waveform")
     graph = convert_variables_to_constants_v2(

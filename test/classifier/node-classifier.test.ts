@@ -71,6 +71,10 @@ test('a cry at -60 dBFS scores the same as at -20 dBFS', async () => {
 	expect(await classifier.classifyFrame(applyGain(cryFrame, 0.01))).toBeCloseTo(expected);
 });
 
+test('a frame at -70 dBFS scores 0', async () => {
+	expect(await classifier.classifyFrame(applyGain(cryFrame, 0.003))).toBe(0);
+});
+
 test('a clipped cry is still a cry', async () => {
 	const clipped = cryFrame.map((sample) => Math.max(-1, Math.min(1, 10 * sample)));
 
