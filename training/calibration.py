@@ -16,8 +16,8 @@ SCENE_SNRS_DECIBELS = [40, 25, 15, 10, 5]
 
 # Mirrors `CRY_THRESHOLDS` in src/domain/cry-detector.ts.
 THRESHOLDS = {"low": 0.8, "normal": 0.7, "high": 0.6}
-# The budget is 2%. Homes have more cats and laughter than the validation split, hence the margin.
-NORMAL_FALSE_POSITIVE_RATE = 0.012
+# The budget is 2%. Nearly all of it is used, because a missed cry costs more than a needless rise.
+NORMAL_FALSE_POSITIVE_RATE = 0.018
 
 
 def mix_scene(clip: Clip, snr_decibels: float, mixer: SceneMixer) -> Samples:

@@ -12,7 +12,6 @@ from sources import Source
 from spectrogram import compute_features
 
 BATCH_SIZE = 64
-PEAK_LEARNING_RATE = 3e-3
 WARMUP_STEP_COUNT = 200
 WEIGHT_DECAY = 0.1
 LABEL_SMOOTHING = 0.02
@@ -27,11 +26,12 @@ def fit_network(
     sampler: SourceSampler,
     mixer: SceneMixer,
     step_count: int,
+    peak_learning_rate: float,
 ) -> None:
     """Train on `step_count` batches, none of which repeats a mix."""
     schedule = keras.optimizers.schedules.CosineDecay(
         initial_learning_rate=0.0,
-        warmup_target=PEAK_LEARNING_RATE,
+        warmup_target=peak_learning_rate,
         warmup_steps=WARMUP_STEP_COUNT,
         decay_steps=step_count - WARMUP_STEP_COUNT,
     )

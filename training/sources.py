@@ -4,7 +4,7 @@ A cry clip also holds breaths, pauses and parents' voices, and an unverified upl
 anything. Loudness and the teacher decide which seconds are used, so these are model-labelled.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 from numpy.typing import NDArray
@@ -129,3 +129,15 @@ def label_derived_clip(
     else:
         is_usable = is_audible & (cry < np.maximum(0.08, rival))
     return create_source(samples, category, is_cry, is_usable, scores)
+
+
+def widen_cry_labels(source: Source) -> Source:
+    """Label every loud second of a cry clip as crying, whatever its pitch or teacher score.
+
+    Hoarse screams have no clear pitch and the teacher misses them. A network that has never seen
+    them as cries scores too few seconds of such a clip for the 3-of-4 rule.
+    """
+    if not source.is_cry:
+        return source
+    is_loud = measure_frame_fractions(find_loud_steps(source.samples, range_decibels=18)) > 0.15
+    return replace(source, frame_centers=np.flatnonzero(is_loud) * STEP_SAMPLE_COUNT)

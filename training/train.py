@@ -21,13 +21,15 @@ from network import build_network
 from optimization import fit_network
 from sampling import SourceSampler
 from scenes import SceneMixer
-from sources import Source, label_corpus_clip
+from sources import Source, label_corpus_clip, widen_cry_labels
 from teacher import Teacher
 
 PROJECT_DIRECTORY = Path(__file__).resolve().parent.parent
 CACHE_DIRECTORY = PROJECT_DIRECTORY / ".cache/training"
 MODEL_FILE = PROJECT_DIRECTORY / "assets/models/cry-classifier.tflite"
 THREAD_COUNT = 2
+PEAK_LEARNING_RATE = 3e-3
+FINE_TUNING_LEARNING_RATE = 1e-3
 
 
 def parse_options() -> argparse.Namespace:
@@ -36,6 +38,7 @@ def parse_options() -> argparse.Namespace:
     parser.add_argument("--teacher-file", type=Path, required=True, help="yamnet.tflite")
     parser.add_argument("--output-file", type=Path, default=MODEL_FILE)
     parser.add_argument("--step-count", type=int, default=28_000)
+    parser.add_argument("--fine-tuning-step-count", type=int, default=5_000)
     parser.add_argument("--seed", type=int, default=1)
     return parser.parse_args()
 
@@ -68,7 +71,18 @@ def main() -> None:
     network = build_network()
     training_mixer = SceneMixer(sources, backgrounds, rooms, training_random)
     sampler = SourceSampler(sources, sampler_random)
-    fit_network(network, sources, sampler, training_mixer, options.step_count)
+    fit_network(network, sources, sampler, training_mixer, options.step_count, PEAK_LEARNING_RATE)
+
+    widened_sources = [widen_cry_labels(source) for source in sources]
+    fine_tuning_sampler_random, fine_tuning_random = random.spawn(2)
+    fit_network(
+        network,
+        widened_sources,
+        SourceSampler(widened_sources, fine_tuning_sampler_random),
+        SceneMixer(widened_sources, backgrounds, rooms, fine_tuning_random),
+        options.fine_tuning_step_count,
+        FINE_TUNING_LEARNING_RATE,
+    )
     network.save_weights(CACHE_DIRECTORY / "network.weights.h5")
 
     validation_mixer = SceneMixer(sources, backgrounds, rooms, validation_random)
