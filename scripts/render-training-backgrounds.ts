@@ -1,5 +1,5 @@
 /** Writes what the classifier hears of the app's own sounds. `training/train.py` runs it. */
-import { applyGain, computeRms } from '../dev/room/levels';
+import { scaleToRms } from '../dev/room/levels';
 import { FRAME_SAMPLE_COUNT, FRAME_SAMPLE_RATE } from '../src/application/ports/cry-classifier';
 import { SOUND_IDS } from '../src/domain/sound';
 import { createCommand, runCommand } from './lib/command-line';
@@ -32,7 +32,7 @@ function* generateFrames(corpusDirectory: string): Generator<Float32Array> {
 		});
 		for (const { microphone, frame } of night) {
 			const samples = ++frameIndex % RAW_FRAME_INTERVAL === 0 ? microphone : frame;
-			yield applyGain(samples, FRAME_RMS / computeRms(samples));
+			yield scaleToRms(samples, FRAME_RMS);
 		}
 	}
 }

@@ -25,3 +25,7 @@ export function convertGainToDecibels(gain: number): number {
 export function applyGain(samples: Float32Array, gain: number): Float32Array {
 	return samples.map((sample) => sample * gain);
 }
+
+export function scaleToRms(samples: Float32Array, targetRms: number): Float32Array {
+	return applyGain(samples, targetRms / computeRms(samples));
+}

@@ -1,7 +1,7 @@
 /** Builds recordings of a sound in a room while the app plays, for the benchmark and the tests. */
 import { Convolver } from '../../dev/room/convolver';
 import { addDirectPath } from '../../dev/room/impulse-response';
-import { applyGain, computeRms, convertDecibelsToGain } from '../../dev/room/levels';
+import { computeRms, convertDecibelsToGain, scaleToRms } from '../../dev/room/levels';
 import { RoomSimulator } from '../../dev/room/room-simulator';
 import { findSpeakerDrive } from '../../dev/room/speaker';
 import { FRAME_SAMPLE_RATE } from '../../src/application/ports/cry-classifier';
@@ -63,7 +63,7 @@ export function reverberateClip(clip: Float32Array, roomResponse: Float32Array):
 		(_, index) => clip[index % clip.length]
 	);
 	const reverberant = new Convolver(roomResponse, FRAME_SAMPLE_RATE).processBlock(repeated);
-	return applyGain(reverberant, CLIP_RMS / computeRms(reverberant));
+	return scaleToRms(reverberant, CLIP_RMS);
 }
 
 /** Adds a reverberated clip that starts `offsetSeconds` (0 to 1) after the lead-in. */

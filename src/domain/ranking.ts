@@ -1,5 +1,6 @@
 import type { Tier } from './entitlement';
 import type { Night } from './night';
+import { computeMedian } from './number';
 import type { Settings } from './settings';
 import { SOUND_IDS, type SoundId } from './sound';
 import { isSoundUnlocked, TIER_LIMITS } from './tier-limits';
@@ -13,12 +14,6 @@ export interface SoundStat {
 	readonly medianCalmSeconds: number;
 }
 
-function computeMedian(values: readonly number[]): number {
-	const sorted = [...values].sort((left, right) => left - right);
-	const middleIndex = (sorted.length - 1) / 2;
-	return Math.round((sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2);
-}
-
 /** The sounds with enough episodes, fastest first. Remaining ties keep `SOUND_IDS` order. */
 export function rankSounds(nights: readonly Night[]): SoundStat[] {
 	const episodes = nights.flatMap((night) => night.episodes);
@@ -30,7 +25,7 @@ export function rankSounds(nights: readonly Night[]): SoundStat[] {
 		return {
 			soundId,
 			episodeCount: calmTimes.length,
-			medianCalmSeconds: computeMedian(calmTimes),
+			medianCalmSeconds: Math.round(computeMedian(calmTimes)),
 		};
 	});
 	return stats.sort(

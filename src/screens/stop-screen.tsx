@@ -11,9 +11,10 @@ import type { ActiveSession } from '../domain/session/session-state';
 import { MS_PER_MINUTE } from '../domain/time';
 import { useApplication } from '../hooks/use-application';
 import { useSessionSelector } from '../hooks/use-selector';
-import { DISABLED_OPACITY, SPACING } from '../theme/shapes';
+import { SPACING } from '../theme/shapes';
 import type { ScreenProps } from './routes';
 
+const BACKDROP_OPACITY = 0.4;
 const NIGHT_LABELS = {
 	title: 'End this night?',
 	confirm: 'Stop and save the night',
@@ -72,7 +73,7 @@ export function StopScreen({ navigation }: ScreenProps<'Stop'>): ReactElement | 
 }
 
 const styles = StyleSheet.create({
-	backdrop: { flex: 1, opacity: DISABLED_OPACITY },
+	backdrop: { flex: 1, opacity: BACKDROP_OPACITY },
 	summary: { paddingHorizontal: SPACING.xs },
 	actions: { gap: SPACING.sm },
 });

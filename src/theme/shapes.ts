@@ -5,4 +5,3 @@ export const RADII = { control: 16, card: 24, sheet: 28, full: 999 } as const;
 export const SCREEN_MARGIN = SPACING.lg;
 export const MIN_TOUCH_SIZE = 48;
 export const PRESSED_OPACITY = 0.7;
-export const DISABLED_OPACITY = 0.4;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { computeInputRms, EchoTrial, findLowestReduction } from '../../dev/room/echo-trial';
-import { applyGain, computeRms } from '../../dev/room/levels';
+import { scaleToRms } from '../../dev/room/levels';
 import { synthesizeCry } from '../../dev/room/synthesized-cry';
 import { SOUND_IDS } from '../../src/domain/sound';
 import { coreModule } from './core-driver';
@@ -24,7 +24,7 @@ it.each(SOUND_IDS)('the canceller holds 15 dB of %s through a 15 minute cry at 0
 	const echoRms = computeInputRms(trial.runSeconds(30));
 	const minutes = Array.from({ length: 15 }, (_, seed) => {
 		const cry = synthesizeCry({ durationSeconds: 60, sampleRate: 16_000, seed });
-		return findLowestReduction(trial.runSeconds(60, applyGain(cry, echoRms / computeRms(cry))));
+		return findLowestReduction(trial.runSeconds(60, scaleToRms(cry, echoRms)));
 	});
 	expect(Math.min(...minutes)).toBeGreaterThan(15);
 });

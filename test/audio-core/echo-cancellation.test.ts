@@ -6,7 +6,7 @@ import {
 	TRIAL_VOLUME,
 } from '../../dev/room/echo-trial';
 import { synthesizeImpulseResponse } from '../../dev/room/impulse-response';
-import { applyGain, computeRms, convertDecibelsToGain } from '../../dev/room/levels';
+import { convertDecibelsToGain, scaleToRms } from '../../dev/room/levels';
 import { synthesizeCry } from '../../dev/room/synthesized-cry';
 import { DEFAULT_SHAPING, SOUND_IDS } from '../../src/domain/sound';
 import { subtractSamples } from '../room/signals';
@@ -25,7 +25,7 @@ function startSettledTrial(options = {}) {
 }
 
 function scaleCry(echoRms, snrDb) {
-	return applyGain(CRY, (echoRms * convertDecibelsToGain(snrDb)) / computeRms(CRY));
+	return scaleToRms(CRY, echoRms * convertDecibelsToGain(snrDb));
 }
 
 function rampVolume({ core }, targetVolume, durationSeconds) {

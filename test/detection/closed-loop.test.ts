@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { applyGain, computeRms, convertDecibelsToGain } from '../../dev/room/levels';
+import { computeRms, convertDecibelsToGain, scaleToRms } from '../../dev/room/levels';
 import { RoomSimulator } from '../../dev/room/room-simulator';
 import { synthesizeCry } from '../../dev/room/synthesized-cry';
 import { decodeClip, findCorpusDirectory, readManifest } from '../../scripts/lib/corpus';
@@ -33,7 +33,7 @@ function repeatCry(clip) {
 		(_, index) => clip[index % clip.length]
 	);
 	const samples = new Float32Array(NIGHT_SECONDS * SAMPLE_RATE);
-	samples.set(applyGain(cry, CLIP_RMS / computeRms(cry)), CRY_START_SECONDS * SAMPLE_RATE);
+	samples.set(scaleToRms(cry, CLIP_RMS), CRY_START_SECONDS * SAMPLE_RATE);
 	return { samples, sampleRate: SAMPLE_RATE };
 }
 

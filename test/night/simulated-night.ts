@@ -5,7 +5,7 @@ import { SimulatedClock } from '../../dev/audio-engine/simulated-clock';
 import { loadNodeClassifier } from '../../dev/classifier/node-classifier';
 import { FakeBilling } from '../../dev/fakeBilling';
 import { MemoryStorage } from '../../dev/memory-storage';
-import { applyGain, computeRms } from '../../dev/room/levels';
+import { scaleToRms } from '../../dev/room/levels';
 import { RoomSimulator } from '../../dev/room/room-simulator';
 import { synthesizeCry } from '../../dev/room/synthesized-cry';
 import { createApplication } from '../../src/application/create-application';
@@ -44,7 +44,7 @@ export async function startSimulatedNight() {
 
 	async function playCry(durationSeconds: number, seed = 1) {
 		const cry = synthesizeCry({ durationSeconds, sampleRate: SAMPLE_RATE, seed });
-		clipPlayer.setClip(applyGain(cry, CRY_RMS / computeRms(cry)));
+		clipPlayer.setClip(scaleToRms(cry, CRY_RMS));
 		await runSeconds(durationSeconds);
 		clipPlayer.setClip(null);
 	}

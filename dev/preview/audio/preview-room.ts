@@ -1,5 +1,5 @@
 import { ClipPlayer } from '../../audio-engine/clip-player';
-import { applyGain, computeRms, convertDecibelsToGain } from '../../room/levels';
+import { computeRms, convertDecibelsToGain, scaleToRms } from '../../room/levels';
 import { RoomSimulator } from '../../room/room-simulator';
 import { synthesizeCry } from '../../room/synthesized-cry';
 import { BrowserMicrophone } from './browser-microphone';
@@ -51,9 +51,7 @@ export class PreviewRoom {
 		this.microphone?.close();
 		this.microphone = microphone;
 		const clip = this.getClip(source);
-		this.clipPlayer.setClip(
-			clip && applyGain(clip, convertDecibelsToGain(CLIP_LEVEL_DBFS) / computeRms(clip))
-		);
+		this.clipPlayer.setClip(clip && scaleToRms(clip, convertDecibelsToGain(CLIP_LEVEL_DBFS)));
 	}
 
 	private getClip(source: RoomSource): Float32Array | null {
